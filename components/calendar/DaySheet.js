@@ -1,0 +1,73 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useToday } from '../../context/AppContext';
+import { SPACE } from '../../context/tokens';
+import { createDayRows } from '../../util/core/agenda';
+import { getRelativeDayName } from '../../util/core/dateFormat';
+import { formatCount, joinParts } from '../../util/core/phrases';
+import Button from '../ui/Button';
+import Sheet from '../ui/Sheet';
+import EventEntry from './EventEntry';
+import HolidayEntry from './HolidayEntry';
+import { useDaySource } from './useDaySource';
+import { useRowMetrics } from './useRowMetrics';
+
+const MAX_LIST_HEIGHT_RATIO = 0.55;
+
+function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
+  const { today, dateFormat } = useToday();
+  const metrics = useRowMetrics();
+  const daySource = useDaySource();
+  const rows = useMemo(() => createDayRows(daySource.listDays(day, day)[0]), [day, daySource]);
+  const eventCount = rows.filter(({ occurrence }) => occurrence).length;
+  const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_RATIO;
+  const visibleRowCount = maxHeight / metrics.rowHeight;
+
+  const openOccurrence = (occurrence) => sheet.close(() => onOpenOccurrence(occurrence));
+  const renderRow = ({ item }) =>
+    item.holiday ? (
+      // Claims the touch, which the sheet's swipe responder would keep from scrolling the list.
+      <View onStartShouldSetResponder={() => true}>
+        <HolidayEntry row={item} metrics={metrics} />
+      </View>
+    ) : (
+      <EventEntry row={item} metrics={metrics} onOpenOccurrence={openOccurrence} />
+    );
+
+  return (
+    <Sheet
+      sheet={sheet}
+      title={dateFormat.formatLongDateNear(day, today)}
+      subtitle={joinParts([
+        getRelativeDayName(day, today),
+        eventCount > 0 ? formatCount(eventCount, 'event') : 'Nothing planned',
+      ])}
+      hasScrollingBody={rows.length > visibleRowCount - 1}
+    >
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={Math.ceil(visibleRowCount)}
+        windowSize={3}
+        alwaysBounceVertical={false}
+        style={{ maxHeight }}
+        contentContainerStyle={styles.rows}
+      />
+      <Button
+        variant="primary"
+        icon={Plus}
+        label="Add"
+        style={styles.addButton}
+        onPress={() => sheet.close(() => onAddEvent(day))}
+      />
+    </Sheet>
+  );
+}
+
+export default DaySheet;
+
+const styles = StyleSheet.create({
+  rows: { paddingHorizontal: SPACE.gutter },
+  addButton: { marginTop: SPACE.md, marginHorizontal: SPACE.gutter },
+});

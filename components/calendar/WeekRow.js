@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../context/ThemeContext';
+import { SIZE } from '../../context/tokens';
+import { getMonth } from '../../util/core/days';
+import DayCell from './DayCell';
+import EventBar from './EventBar';
+
+function WeekRow({ week, month, metrics, findBarColors, ...cellHandlers }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.week}>
+      {week.cells.map((cell, column) => (
+        <DayCell
+          key={column}
+          cell={cell}
+          isInMonth={getMonth(cell.day) === month}
+          metrics={metrics}
+          {...cellHandlers}
+        />
+      ))}
+      {/* The accessible name of each cell already includes these titles. */}
+      <View aria-hidden style={styles.bars}>
+        {week.bars.map((bar) => (
+          <EventBar
+            key={`${bar.column}/${bar.lane}`}
+            bar={bar}
+            barColors={findBarColors(bar.occurrence.colorId)}
+            metrics={metrics}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export default WeekRow;
+
+const useStyles = createStyleHook((palette) => ({
+  week: {
+    flex: 1,
+    flexDirection: 'row',
+    borderTopWidth: SIZE.hairline,
+    borderTopColor: palette.line,
+  },
+  bars: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+}));
