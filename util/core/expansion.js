@@ -42,24 +42,27 @@ function compileSeries(event) {
   const start = parseWallTime(event.start);
   const end = parseWallTime(event.end);
   const schedule = createSchedule(event.rule, getDay(start));
-  const exceptionDays = new Set();
-  const fixedInstances = [];
-  for (const { originalStart, kind, override } of event.exceptions) {
-    const day = parseDay(originalStart);
-    exceptionDays.add(day);
-    if (kind === 'modified' && schedule && isScheduleDay(schedule, day)) {
-      fixedInstances.push(createFixedInstance({ ...event, ...override }, originalStart));
-    }
-  }
-  return {
+  const compiled = {
     event,
     schedule,
-    fixedInstances,
-    exceptionDays,
+    fixedInstances: [],
+    exceptionDays: new Set(),
     startMinute: getMinuteOfDay(start),
     durationMinutes: end - start,
     durationDays: getDay(end) - getDay(start),
   };
+  for (const { originalStart, kind, override } of event.exceptions) {
+    const day = parseDay(originalStart);
+    compiled.exceptionDays.add(day);
+    if (kind === 'deleted' || !schedule || !isScheduleDay(schedule, day)) continue;
+    const fields = { ...event, ...override };
+    compiled.fixedInstances.push(
+      override.start
+        ? createFixedInstance(fields, originalStart)
+        : { ...createRuleInstance(compiled, day), fields },
+    );
+  }
+  return compiled;
 }
 
 /**

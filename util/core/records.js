@@ -105,7 +105,7 @@ function isRule({ freq, interval, byWeekday, byMonthDay, weekStart, until, count
     isWeekday(weekStart) &&
     (isAbsent(byMonthDay) || isIntegerIn(byMonthDay, 1, 31)) &&
     (isAbsent(until) || matchesPattern(until, DATE_PATTERN)) &&
-    (isAbsent(count) || isIntegerIn(count, 1, 999))
+    (isAbsent(count) || isIntegerIn(count, 1, Infinity))
   );
 }
 
@@ -113,7 +113,9 @@ function isException(value, event) {
   return (
     matchesPattern(value?.originalStart, event.allDay ? DATE_PATTERN : DATE_TIME_PATTERN) &&
     (value.kind === 'deleted' ||
-      (value.kind === 'modified' && hasEventFields({ ...event, ...value.override })))
+      (value.kind === 'modified' &&
+        Boolean(value.override) &&
+        hasEventFields({ ...event, ...value.override })))
   );
 }
 

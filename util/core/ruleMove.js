@@ -17,7 +17,7 @@ import {
   toIsoDate,
 } from './days';
 import { compileEvent } from './expansion';
-import { findAlignedStartDay } from './schedule';
+import { createSchedule, findAlignedStartDay, listScheduleDays } from './schedule';
 
 function shiftWeekdays({ interval, byWeekday, weekStart }, dayShift) {
   const weekShifts = new Set(
@@ -52,6 +52,12 @@ function moveMonthRule(rule, schedule, sourceDay, targetDay) {
   }
   const earliestDay = getMonthStartDay(mapMonth(schedule.firstDay));
   const startDay = findAlignedStartDay(movedRule, targetDay, earliestDay);
+  if (rule.count) {
+    // Months that are no longer skipped use up the count, which must still reach `targetDay`.
+    const endlessSchedule = createSchedule({ ...movedRule, count: undefined }, startDay);
+    const requiredCount = listScheduleDays(endlessSchedule, startDay, targetDay).length;
+    movedRule.count = Math.max(rule.count, requiredCount);
+  }
   return { rule: movedRule, startDay, mapDay };
 }
 
