@@ -1,12 +1,10 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook } from '../../context/ThemeContext';
-import { CONTENT_COLUMN, MAX_FONT_SCALE, SIZE, SPACE } from '../../context/tokens';
+import { SPACE } from '../../context/tokens';
 import { useRowMetrics } from '../calendar/useRowMetrics';
-import Text from '../ui/Text';
-import ResultRow from './ResultRow';
+import ResultRow, { getResultRowHeight } from './ResultRow';
 import ResultToolbar from './ResultToolbar';
 
 function createGroupRows(heading, occurrences) {
@@ -15,7 +13,6 @@ function createGroupRows(heading, occurrences) {
 }
 
 function ResultList({ results, query, onOpenOccurrence }) {
-  const styles = useStyles();
   const metrics = useRowMetrics();
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef(null);
@@ -36,29 +33,8 @@ function ResultList({ results, query, onOpenOccurrence }) {
     listRef.current.scrollToIndex({ index, animated: false });
   }
 
-  const getRowHeight = (row) => (row.heading ? SIZE.row : metrics.rowHeight + SPACE.sm);
   const renderRow = ({ item }) => (
-    <View style={styles.column}>
-      <View style={[styles.row, { height: getRowHeight(item) }]}>
-        {item.heading ? (
-          <Text
-            role="heading"
-            variant="section"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.grid}
-            style={styles.heading}
-          >
-            {item.heading}
-          </Text>
-        ) : (
-          <ResultRow
-            occurrence={item.occurrence}
-            query={query}
-            metrics={metrics}
-            onPress={onOpenOccurrence}
-          />
-        )}
-      </View>
-    </View>
+    <ResultRow row={item} query={query} metrics={metrics} onPress={onOpenOccurrence} />
   );
 
   return (
@@ -70,7 +46,7 @@ function ResultList({ results, query, onOpenOccurrence }) {
         data={rows}
         extraData={metrics}
         keyExtractor={(row, index) => row.heading ?? String(index)}
-        getFixedItemSize={getRowHeight}
+        getFixedItemSize={(row) => getResultRowHeight(row, metrics)}
         estimatedItemSize={metrics.rowHeight}
         renderItem={renderRow}
         recycleItems
@@ -85,13 +61,6 @@ function ResultList({ results, query, onOpenOccurrence }) {
 
 export default ResultList;
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   list: { flex: 1 },
-  column: { ...CONTENT_COLUMN, paddingHorizontal: SPACE.gutter },
-  row: {
-    justifyContent: 'center',
-    borderBottomWidth: SIZE.hairline,
-    borderBottomColor: palette.line,
-  },
-  heading: { marginTop: SPACE.sm },
-}));
+});

@@ -34,18 +34,20 @@ const SETTING_ROWS = [
 function GeneralSettings({ onWriteError }) {
   const settings = useSettingsStore();
   return (
-    <View>
+    <>
       <SectionTitle>General</SectionTitle>
-      {SETTING_ROWS.map(({ name, label, options }) => (
-        <SegmentedRow
-          key={name}
-          label={label}
-          options={options}
-          value={settings[name]}
-          onChange={(value) => settings.updateSettings({ [name]: value }).catch(onWriteError)}
-        />
-      ))}
-    </View>
+      <View>
+        {SETTING_ROWS.map(({ name, label, options }) => (
+          <SegmentedRow
+            key={name}
+            label={label}
+            options={options}
+            value={settings[name]}
+            onChange={(value) => settings.updateSettings({ [name]: value }).catch(onWriteError)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -13,9 +13,8 @@ function SheetBackdrop({ isBlurred, onPress }) {
       onStartShouldSetResponder={() => true}
       onResponderRelease={onPress}
     >
-      {isBlurred && (
-        <BlurView intensity={BLUR_INTENSITY} tint="dark" style={StyleSheet.absoluteFill} />
-      )}
+      {isBlurred && <BlurView intensity={BLUR_INTENSITY} style={StyleSheet.absoluteFill} />}
+      <View style={styles.scrim} />
     </View>
   );
 }
@@ -23,5 +22,6 @@ function SheetBackdrop({ isBlurred, onPress }) {
 export default SheetBackdrop;
 
 const useStyles = createStyleHook((palette) => ({
-  backdrop: { flex: 1, backgroundColor: palette.scrim },
+  backdrop: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: palette.scrim },
 }));
