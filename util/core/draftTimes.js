@@ -7,7 +7,7 @@ import {
   getWeekday,
   MINUTES_PER_DAY,
 } from './days';
-import { toInstant } from './zones';
+import { getZoneRules } from './zones';
 
 /** The end date that the editor displays. For an all-day draft it is the last covered day. */
 export function getEndDay({ allDay, start, end }) {
@@ -16,9 +16,9 @@ export function getEndDay({ allDay, start, end }) {
 
 /** True if the draft's times mean other instants in `zone` than in the draft's own zone. */
 export function isClockDifferent({ allDay, start, end, timeZone }, zone) {
-  return (
-    !allDay && [start, end].some((time) => toInstant(time, timeZone) !== toInstant(time, zone))
-  );
+  const isDifferent = (time) =>
+    getZoneRules(timeZone).toInstant(time) !== getZoneRules(zone).toInstant(time);
+  return !allDay && [start, end].some(isDifferent);
 }
 
 function alignRule(rule, day) {

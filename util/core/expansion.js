@@ -24,10 +24,18 @@
  * @property {number} startInstant
  * @property {number} endInstant Exclusive.
  */
-import { createWallTime, getDay, getMinuteOfDay, parseDay, parseWallTime, toIsoText } from './days';
+import {
+  createWallTime,
+  getDay,
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+  parseDay,
+  parseWallTime,
+  toIsoText,
+} from './days';
 import { memoize } from './memoize';
 import { createSchedule, findScheduleDay, isScheduleDay } from './schedule';
-import { toInstant, toWallTime } from './zones';
+import { getZoneRules } from './zones';
 
 function createFixedInstance(fields, originalStart) {
   return {
@@ -38,12 +46,18 @@ function createFixedInstance(fields, originalStart) {
   };
 }
 
+function compileOneOff(event) {
+  const fixedInstances = [createFixedInstance(event, event.start)];
+  return { event, zoneRules: getZoneRules(event.timeZone), schedule: null, fixedInstances };
+}
+
 function compileSeries(event) {
   const start = parseWallTime(event.start);
   const end = parseWallTime(event.end);
   const schedule = createSchedule(event.rule, getDay(start));
   const compiled = {
     event,
+    zoneRules: getZoneRules(event.timeZone),
     schedule,
     fixedInstances: [],
     exceptionDays: new Set(),
@@ -70,10 +84,7 @@ function compileSeries(event) {
  * series. `schedule` is null for a one-off event.
  */
 export const compileEvent = memoize(
-  (event) =>
-    event.rule
-      ? compileSeries(event)
-      : { event, schedule: null, fixedInstances: [createFixedInstance(event, event.start)] },
+  (event) => (event.rule ? compileSeries(event) : compileOneOff(event)),
   new WeakMap(),
 );
 
@@ -97,21 +108,24 @@ export function findRuleDay({ schedule, exceptionDays }, day, direction) {
   return ruleDay;
 }
 
-/** @returns {Occurrence} */
-export function createOccurrence(event, instance, zone) {
+/**
+ * @param {object} viewerRules The result of getZoneRules for the viewer's zone.
+ * @returns {Occurrence}
+ */
+export function createOccurrence({ event, zoneRules }, instance, viewerRules) {
   const { title, allDay, colorId, location, url, notes } = instance.fields;
   let { start, end } = instance;
-  let startInstant, endInstant, lastDay;
+  let lastWallTime = end;
+  let startInstant, endInstant;
   if (allDay) {
-    lastDay = getDay(end);
-    startInstant = toInstant(start, zone);
-    endInstant = toInstant(createWallTime(lastDay + 1, 0), zone);
+    startInstant = viewerRules.toInstant(start);
+    endInstant = viewerRules.toInstant(end + MINUTES_PER_DAY);
   } else {
-    startInstant = toInstant(start, event.timeZone);
-    endInstant = Math.max(startInstant, toInstant(end, event.timeZone));
-    start = toWallTime(startInstant, zone);
-    end = toWallTime(endInstant, zone);
-    lastDay = getDay(Math.max(start, toWallTime(endInstant - 1, zone)));
+    startInstant = zoneRules.toInstant(start);
+    endInstant = Math.max(startInstant, zoneRules.toInstant(end));
+    start = startInstant + viewerRules.getOffset(startInstant);
+    end = endInstant + viewerRules.getOffset(endInstant);
+    lastWallTime = Math.max(start, endInstant - 1 + viewerRules.getOffset(endInstant - 1));
   }
   return {
     eventId: event.id,
@@ -126,7 +140,7 @@ export function createOccurrence(event, instance, zone) {
     notes,
     isRecurring: Boolean(event.rule),
     firstDay: getDay(start),
-    lastDay,
+    lastDay: getDay(lastWallTime),
     startInstant,
     endInstant,
   };

@@ -2,7 +2,7 @@ import { getDay, parseDay, toIsoDate } from './days';
 import { compileEvent, createOccurrence, createRuleInstance, findRuleDay } from './expansion';
 import { listScheduleDays } from './schedule';
 import { compareText } from './textFolding';
-import { ZONE_MARGIN_DAYS } from './zones';
+import { getZoneRules, ZONE_MARGIN_DAYS } from './zones';
 
 const MAX_OCCURRENCES_PER_EVENT = 1000;
 
@@ -15,26 +15,31 @@ export function compareOccurrences(a, b) {
   );
 }
 
+/** Returns the instances that can cover a day of the range in some zone. */
 function listInstances(compiled, fromDay, toDay) {
   const { schedule, fixedInstances, exceptionDays, durationDays } = compiled;
+  const minDay = fromDay - ZONE_MARGIN_DAYS;
+  const maxDay = toDay + ZONE_MARGIN_DAYS;
   const instances = fixedInstances.filter(
-    ({ start, end }) => getDay(start) <= toDay && getDay(end) >= fromDay,
+    ({ start, end }) => getDay(start) <= maxDay && getDay(end) >= minDay,
   );
   if (!schedule) return instances;
 
   // Exception days and days in the zone margin do not count toward the cap.
   const limit = MAX_OCCURRENCES_PER_EVENT + exceptionDays.size + 2 * ZONE_MARGIN_DAYS + 1;
-  for (const day of listScheduleDays(schedule, fromDay - durationDays, toDay, limit)) {
+  for (const day of listScheduleDays(schedule, minDay - durationDays, maxDay, limit)) {
     if (!exceptionDays.has(day)) instances.push(createRuleInstance(compiled, day));
   }
   return instances;
 }
 
-function expandEvent(event, fromDay, toDay, zone) {
+function expandEvent(event, fromDay, toDay, viewerRules) {
   const compiled = compileEvent(event);
-  const occurrences = listInstances(compiled, fromDay - ZONE_MARGIN_DAYS, toDay + ZONE_MARGIN_DAYS)
-    .map((instance) => createOccurrence(event, instance, zone))
-    .filter(({ firstDay, lastDay }) => firstDay <= toDay && lastDay >= fromDay);
+  const occurrences = [];
+  for (const instance of listInstances(compiled, fromDay, toDay)) {
+    const occurrence = createOccurrence(compiled, instance, viewerRules);
+    if (occurrence.firstDay <= toDay && occurrence.lastDay >= fromDay) occurrences.push(occurrence);
+  }
   return occurrences.length > MAX_OCCURRENCES_PER_EVENT
     ? occurrences.sort(compareOccurrences).slice(0, MAX_OCCURRENCES_PER_EVENT)
     : occurrences;
@@ -53,10 +58,14 @@ export function occurrencesBetween(events, { from, to, zone }) {
   // ISO text sorts chronologically, so distant one-off events are rejected without parsing.
   const minEnd = toIsoDate(fromDay - ZONE_MARGIN_DAYS);
   const maxStart = toIsoDate(toDay + ZONE_MARGIN_DAYS + 1);
-  return events
-    .filter((event) => event.rule || (event.end >= minEnd && event.start < maxStart))
-    .flatMap((event) => expandEvent(event, fromDay, toDay, zone))
-    .sort(compareOccurrences);
+  const viewerRules = getZoneRules(zone);
+  const occurrences = [];
+  for (const event of events) {
+    if (event.rule || (event.end >= minEnd && event.start < maxStart)) {
+      occurrences.push(...expandEvent(event, fromDay, toDay, viewerRules));
+    }
+  }
+  return occurrences.sort(compareOccurrences);
 }
 
 function findInstance(compiled, originalStart) {
@@ -68,8 +77,9 @@ function findInstance(compiled, originalStart) {
 
 /** Returns null if `event` has no occurrence at `originalStart`. */
 export function findOccurrence(event, originalStart, zone) {
-  const instance = findInstance(compileEvent(event), originalStart);
-  return instance && createOccurrence(event, instance, zone);
+  const compiled = compileEvent(event);
+  const instance = findInstance(compiled, originalStart);
+  return instance && createOccurrence(compiled, instance, getZoneRules(zone));
 }
 
 /**

@@ -2,9 +2,9 @@ import { addMonths, getDay, MS_PER_MINUTE } from './days';
 import { compileEvent } from './expansion';
 import { memoize } from './memoize';
 import { compareOccurrences } from './occurrences';
-import { iterateOccurrences, PAST, UPCOMING } from './searchCursors';
+import { createCursors, PAST, UPCOMING } from './searchCursors';
 import { foldQuery, foldText } from './textFolding';
-import { toWallTime, ZONE_MARGIN_DAYS } from './zones';
+import { getZoneRules, toWallTime, ZONE_MARGIN_DAYS } from './zones';
 
 export const MAX_RESULT_COUNT = 200;
 const SERIES_WINDOW_MONTHS = 5 * 12;
@@ -82,8 +82,7 @@ function readNextCandidates(candidates, limit, nowInstant) {
 function rankCandidates(matches, context) {
   const candidates = [];
   for (const match of matches) {
-    for (const direction of [UPCOMING, PAST]) {
-      const iterator = iterateOccurrences(match, direction, context);
+    for (const { iterator, direction } of createCursors(match, context)) {
       const candidate = readCandidate(iterator, direction, context.nowInstant);
       if (candidate) candidates.push(candidate);
     }
@@ -110,7 +109,8 @@ export function searchEvents(events, { query, now, zone }) {
   const fromDay = addMonths(today, -SERIES_WINDOW_MONTHS);
   const toDay = addMonths(today, SERIES_WINDOW_MONTHS);
   const matches = dropDistantMatches(findMatches(events, foldedQuery), today);
-  const ranked = rankCandidates(matches, { nowInstant, today, fromDay, toDay, zone });
+  const viewerRules = getZoneRules(zone);
+  const ranked = rankCandidates(matches, { nowInstant, today, fromDay, toDay, viewerRules });
 
   const selected = ranked.slice(0, MAX_RESULT_COUNT).sort(compareCandidates);
   const getGroup = (direction) =>

@@ -11,37 +11,43 @@ function getDirection({ startInstant, endInstant }, nowInstant) {
 
 function isEligible(occurrence, direction, { nowInstant, fromDay, toDay }) {
   const isInWindow = occurrence.firstDay <= toDay && occurrence.lastDay >= fromDay;
-  return (
-    getDirection(occurrence, nowInstant) === direction && (isInWindow || !occurrence.isRecurring)
-  );
+  return getDirection(occurrence, nowInstant) === direction && isInWindow;
 }
 
 function* iterateRuleOccurrences(compiled, direction, context) {
-  const { today, fromDay, toDay, zone } = context;
+  const { today, fromDay, toDay, viewerRules } = context;
   const lookBackDays = compiled.durationDays + ZONE_MARGIN_DAYS;
   const startDay = today - compiled.durationDays - direction * ZONE_MARGIN_DAYS;
   let day = findRuleDay(compiled, startDay, direction);
   while (day !== null && day >= fromDay - lookBackDays && day <= toDay + ZONE_MARGIN_DAYS) {
-    const occurrence = createOccurrence(compiled.event, createRuleInstance(compiled, day), zone);
+    const occurrence = createOccurrence(compiled, createRuleInstance(compiled, day), viewerRules);
     if (isEligible(occurrence, direction, context)) yield occurrence;
     day = findRuleDay(compiled, day + direction, direction);
   }
 }
 
-/** Yields the occurrences of `match` that lie in `direction`, nearest start first. */
-export function* iterateOccurrences(match, direction, context) {
-  const { compiled, fixedInstances, matchesRule } = match;
+/** Merges `fixed` into `ruleOccurrences`, nearest start first. */
+function* mergeOccurrences(fixed, ruleOccurrences, direction) {
   const compareStarts = (a, b) => direction * (a.startInstant - b.startInstant);
-  const fixed = fixedInstances
-    .map((instance) => createOccurrence(compiled.event, instance, context.zone))
-    .filter((occurrence) => isEligible(occurrence, direction, context))
-    .sort(compareStarts);
-
-  if (matchesRule) {
-    for (const occurrence of iterateRuleOccurrences(compiled, direction, context)) {
-      while (fixed.length > 0 && compareStarts(fixed[0], occurrence) < 0) yield fixed.shift();
-      yield occurrence;
-    }
+  fixed.sort(compareStarts);
+  for (const occurrence of ruleOccurrences) {
+    while (fixed.length > 0 && compareStarts(fixed[0], occurrence) < 0) yield fixed.shift();
+    yield occurrence;
   }
   yield* fixed;
+}
+
+/** Returns `{direction, iterator}` for each direction in which `match` may have occurrences. */
+export function createCursors({ compiled, fixedInstances, matchesRule }, context) {
+  const fixed = fixedInstances.map((instance) =>
+    createOccurrence(compiled, instance, context.viewerRules),
+  );
+  if (!compiled.event.rule) {
+    return [{ direction: getDirection(fixed[0], context.nowInstant), iterator: fixed.values() }];
+  }
+  return [UPCOMING, PAST].map((direction) => {
+    const eligible = fixed.filter((occurrence) => isEligible(occurrence, direction, context));
+    const ruleOccurrences = matchesRule ? iterateRuleOccurrences(compiled, direction, context) : [];
+    return { direction, iterator: mergeOccurrences(eligible, ruleOccurrences, direction) };
+  });
 }

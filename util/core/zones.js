@@ -41,47 +41,63 @@ function readOffset(instant, zone) {
   return wallMs / MS_PER_MINUTE - instant;
 }
 
-/** Binary search for the first instant in the block whose offset is not `startOffset`. */
-function findTransition(blockStart, startOffset, zone) {
-  let low = blockStart;
-  let high = blockStart + BLOCK_MINUTES;
-  while (high - low > 1) {
-    const middle = Math.floor((low + high) / 2);
-    if (readOffset(middle, zone) === startOffset) low = middle;
-    else high = middle;
-  }
-  return high;
-}
-
-const getOffsetLookup = memoize((zone) => {
+/**
+ * Returns the blocks of `zone` by index. In a block, `startOffset` is known to apply up to the
+ * instant `low` and `endOffset` from the instant `high`; a transition lies between the two.
+ */
+function createBlockReader(zone) {
   const getStartOffset = memoize((blockIndex) => readOffset(blockIndex * BLOCK_MINUTES, zone));
-  const getBlock = memoize((blockIndex) => {
+  return memoize((blockIndex) => {
+    const start = blockIndex * BLOCK_MINUTES;
+    const end = start + BLOCK_MINUTES;
     const startOffset = getStartOffset(blockIndex);
     const endOffset = getStartOffset(blockIndex + 1);
-    const transition =
-      startOffset === endOffset
-        ? Infinity
-        : findTransition(blockIndex * BLOCK_MINUTES, startOffset, zone);
-    return { startOffset, endOffset, transition };
+    return {
+      start,
+      end,
+      startOffset,
+      endOffset,
+      low: startOffset === endOffset ? end : start,
+      high: end,
+    };
   });
-  return (instant) => {
-    const block = getBlock(Math.floor(instant / BLOCK_MINUTES));
-    return instant < block.transition ? block.startOffset : block.endOffset;
-  };
+}
+
+/** One step of the binary search for the transition in `block`. */
+function bisectBlock(block, zone) {
+  const middle = Math.floor((block.low + block.high) / 2);
+  if (readOffset(middle, zone) === block.startOffset) block.low = middle;
+  else block.high = middle;
+}
+
+/** Returns `getOffset(instant)` and `toInstant(wallTime)` for `zone`. */
+export const getZoneRules = memoize((zone) => {
+  const readBlock = createBlockReader(zone);
+  // Consecutive calls mostly fall in the same block.
+  let block = { start: 0, end: 0 };
+
+  function getOffset(instant) {
+    if (instant < block.start || instant >= block.end) {
+      block = readBlock(Math.floor(instant / BLOCK_MINUTES));
+    }
+    while (instant > block.low && instant < block.high) bisectBlock(block, zone);
+    return instant <= block.low ? block.startOffset : block.endOffset;
+  }
+
+  /** A skipped `wallTime` moves forward by the gap; a repeated one resolves to its first pass. */
+  function toInstant(wallTime) {
+    const earlierOffset = getOffset(wallTime - MINUTES_PER_DAY);
+    const laterOffset = getOffset(wallTime - earlierOffset);
+    const isAfterTransition =
+      laterOffset !== earlierOffset && getOffset(wallTime - laterOffset) === laterOffset;
+    return wallTime - (isAfterTransition ? laterOffset : earlierOffset);
+  }
+
+  return { getOffset, toInstant };
 });
 
 export function toWallTime(instant, zone) {
-  return instant + getOffsetLookup(zone)(instant);
-}
-
-/** A skipped `wallTime` moves forward by the gap; a repeated one resolves to its first pass. */
-export function toInstant(wallTime, zone) {
-  const getOffset = getOffsetLookup(zone);
-  const earlierOffset = getOffset(wallTime - MINUTES_PER_DAY);
-  const laterOffset = getOffset(wallTime - earlierOffset);
-  const isAfterTransition =
-    laterOffset !== earlierOffset && getOffset(wallTime - laterOffset) === laterOffset;
-  return wallTime - (isAfterTransition ? laterOffset : earlierOffset);
+  return instant + getZoneRules(zone).getOffset(instant);
 }
 
 export function getWallTimeAt(epochMs, zone) {
