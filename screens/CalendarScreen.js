@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import AddEventButton from '../components/calendar/AddEventButton';
 import AgendaList from '../components/calendar/AgendaList';
 import CalendarHeader from '../components/calendar/CalendarHeader';
@@ -18,6 +18,7 @@ function CalendarScreen() {
   const navigation = useNavigation();
   const { today } = useToday();
   const view = useSettingsStore((state) => state.defaultView);
+  const deferredView = useDeferredValue(view);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const jumpCount = useViewStore((state) => state.jumpCount);
   const jumpToDay = useViewStore((state) => state.jumpToDay);
@@ -40,7 +41,7 @@ function CalendarScreen() {
       />
       <DamageNotice />
       <Banner message={describeWriteError(writeError)} onDismiss={() => setWriteError(null)} />
-      {view === 'grid' ? (
+      {deferredView === 'grid' ? (
         <MonthGrid onOpenDay={daySheet.open} onAddEvent={addEvent} />
       ) : (
         <AgendaList key={jumpCount} onOpenOccurrence={openOccurrence} />

@@ -11,6 +11,7 @@ import { useDraftSave } from '../components/event/useDraftSave';
 import { useEventDraft } from '../components/event/useEventDraft';
 import Banner from '../components/ui/Banner';
 import Card from '../components/ui/Card';
+import Deferred from '../components/ui/Deferred';
 import Screen from '../components/ui/Screen';
 import ScreenHeader from '../components/ui/ScreenHeader';
 import ScrollBody from '../components/ui/ScrollBody';
@@ -78,25 +79,30 @@ function EventEditorScreen({ route }) {
             {...getInputProps('title')}
           />
         </Card>
-        <ScheduleFields
-          draft={draft}
-          errors={errors}
-          onChange={setDraft}
-          onEditRule={openRulePicker}
-        />
-        <ColorChips colorId={draft.colorId} onChange={(colorId) => setField('colorId', colorId)} />
-        <DetailFields getInputProps={getInputProps} />
-        <AttachmentEditor
-          attachments={attachments}
-          isRecurring={Boolean(draft.rule)}
-          importState={importState}
-          onRemove={(removed) =>
-            setField(
-              'attachments',
-              attachments.filter((item) => item !== removed),
-            )
-          }
-        />
+        <Deferred>
+          <ScheduleFields
+            draft={draft}
+            errors={errors}
+            onChange={setDraft}
+            onEditRule={openRulePicker}
+          />
+          <ColorChips
+            colorId={draft.colorId}
+            onChange={(colorId) => setField('colorId', colorId)}
+          />
+          <DetailFields getInputProps={getInputProps} />
+          <AttachmentEditor
+            attachments={attachments}
+            isRecurring={Boolean(draft.rule)}
+            importState={importState}
+            onRemove={(removed) =>
+              setField(
+                'attachments',
+                attachments.filter((item) => item !== removed),
+              )
+            }
+          />
+        </Deferred>
       </ScrollBody>
       {scopeSheet.isMounted && (
         <SaveScopePrompt

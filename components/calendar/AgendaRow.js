@@ -49,27 +49,30 @@ function AgendaRow(props) {
     );
   }
 
+  const badgeWidth = metrics.ringSize + SPACE.xl;
   return (
     <View
       style={[
         styles.row,
         row.isFirstOfDay && styles.first,
         row.isLastOfDay && styles.last,
-        { height },
+        { height, paddingLeft: badgeWidth },
       ]}
     >
-      <View style={{ width: metrics.ringSize + SPACE.xl }}>
-        {row.isFirstOfDay && <DayBadge day={row.day} metrics={metrics} />}
-      </View>
-      <View style={styles.entry}>
-        {row.type === 'event' && <EventEntry {...props} />}
-        {row.type === 'holiday' && <HolidayEntry {...props} />}
-        {row.type in EMPTY_MESSAGES && (
-          <Text variant="value" tone="softInk" maxFontSizeMultiplier={MAX_FONT_SCALE.list}>
-            {EMPTY_MESSAGES[row.type]}
-          </Text>
-        )}
-      </View>
+      {row.isFirstOfDay && (
+        <DayBadge
+          day={row.day}
+          ringSize={metrics.ringSize}
+          style={[styles.badge, { width: badgeWidth, height: metrics.rowHeight }]}
+        />
+      )}
+      {row.type === 'event' && <EventEntry {...props} />}
+      {row.type === 'holiday' && <HolidayEntry {...props} />}
+      {row.type in EMPTY_MESSAGES && (
+        <Text variant="value" tone="softInk" maxFontSizeMultiplier={MAX_FONT_SCALE.list}>
+          {EMPTY_MESSAGES[row.type]}
+        </Text>
+      )}
     </View>
   );
 }
@@ -79,8 +82,7 @@ export default memo(AgendaRow);
 const useStyles = createStyleHook((palette) => ({
   row: {
     ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     paddingRight: SPACE.gutter,
   },
   first: { paddingTop: SECTION_PADDING },
@@ -89,7 +91,7 @@ const useStyles = createStyleHook((palette) => ({
     borderBottomWidth: SIZE.hairline,
     borderBottomColor: palette.line,
   },
-  entry: { flex: 1 },
+  badge: { position: 'absolute', top: SECTION_PADDING, left: 0 },
   startNote: { alignItems: 'center', justifyContent: 'center' },
   monthLabel: { paddingLeft: SPACE.gutter, backgroundColor: palette.panel },
 }));

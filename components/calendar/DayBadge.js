@@ -8,7 +8,7 @@ import Text from '../ui/Text';
 import TodayRing from './TodayRing';
 
 /** The heading of a day's section in the list. */
-function DayBadge({ day, metrics }) {
+function DayBadge({ day, ringSize, style }) {
   const { today, dateFormat } = useToday();
   const isToday = day === today;
   return (
@@ -16,7 +16,7 @@ function DayBadge({ day, metrics }) {
       accessible
       role="heading"
       aria-label={joinParts([dateFormat.formatFullDate(day), isToday && 'Today'], ', ')}
-      style={[styles.badge, { height: metrics.rowHeight }]}
+      style={[styles.badge, style]}
     >
       <Text
         variant="caption"
@@ -25,7 +25,7 @@ function DayBadge({ day, metrics }) {
       >
         {isToday ? 'Today' : formatShortWeekday(getWeekday(day))}
       </Text>
-      <TodayRing isToday={isToday} size={metrics.ringSize}>
+      <TodayRing isToday={isToday} size={ringSize}>
         <Text
           variant="header"
           tone={isToday ? 'accent' : 'ink'}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useToday } from '../../context/AppContext';
 import { createStyleHook } from '../../context/ThemeContext';
@@ -16,24 +17,30 @@ function getNumberTone({ isToday, isHoliday, isInMonth }) {
   return isInMonth ? 'ink' : 'softInk';
 }
 
-function DayCell({ cell, isInMonth, metrics, onOpenDay, onAddEvent }) {
+/** The content props are primitives, so that a change to another day does not re-render the cell. */
+function DayCell({
+  day,
+  isInMonth,
+  titleList,
+  holidayLabel,
+  holidayLaneCount,
+  hiddenCount,
+  overflowLane,
+  metrics,
+  onOpenDay,
+  onAddEvent,
+}) {
   const styles = useStyles();
   const { today, dateFormat } = useToday();
-  const { day, holidayLabel, holidayLaneCount, occurrences, hiddenCount, overflowLane } = cell;
   const isToday = day === today;
-  const titles = occurrences.map(({ title }) => title);
-  const name = joinParts(
-    [dateFormat.formatFullDate(day), isToday && 'Today', holidayLabel, ...titles],
-    ', ',
-  );
-
+  const nameParts = [dateFormat.formatFullDate(day), isToday && 'Today', holidayLabel, titleList];
   const labelProps = { variant: metrics.barVariant, maxFontSizeMultiplier: MAX_FONT_SCALE.grid };
   const getLaneStyle = (lane) => [styles.laneLabel, { top: getLaneTop(metrics, lane) }];
 
   return (
     <Pressable
       role="button"
-      aria-label={name}
+      aria-label={joinParts(nameParts, ', ')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onAddEvent(day)}
       onPress={() => onOpenDay(day)}
@@ -74,7 +81,7 @@ function DayCell({ cell, isInMonth, metrics, onOpenDay, onAddEvent }) {
   );
 }
 
-export default DayCell;
+export default memo(DayCell);
 
 const useStyles = createStyleHook((palette) => ({
   cell: { flex: 1 },

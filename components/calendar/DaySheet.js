@@ -7,6 +7,7 @@ import { createDayRows } from '../../util/core/agenda';
 import { getRelativeDayName } from '../../util/core/dateFormat';
 import { formatCount, joinParts } from '../../util/core/phrases';
 import Button from '../ui/Button';
+import Deferred from '../ui/Deferred';
 import Sheet from '../ui/Sheet';
 import EventEntry from './EventEntry';
 import HolidayEntry from './HolidayEntry';
@@ -45,15 +46,18 @@ function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
       ])}
       hasScrollingBody={rows.length > visibleRowCount - 1}
     >
-      <FlatList
-        data={rows}
-        renderItem={renderRow}
-        initialNumToRender={Math.ceil(visibleRowCount)}
-        windowSize={3}
-        alwaysBounceVertical={false}
-        style={{ maxHeight }}
-        contentContainerStyle={styles.rows}
-      />
+      <View style={[styles.list, { height: Math.min(maxHeight, rows.length * metrics.rowHeight) }]}>
+        <Deferred>
+          <FlatList
+            data={rows}
+            renderItem={renderRow}
+            initialNumToRender={Math.ceil(visibleRowCount)}
+            windowSize={3}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.rows}
+          />
+        </Deferred>
+      </View>
       <Button
         variant="primary"
         icon={Plus}
@@ -68,6 +72,7 @@ function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
 export default DaySheet;
 
 const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
   rows: { paddingHorizontal: SPACE.gutter },
   addButton: { marginTop: SPACE.md, marginHorizontal: SPACE.gutter },
 });

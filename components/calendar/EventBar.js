@@ -1,12 +1,21 @@
+import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACE } from '../../context/tokens';
-import { isAllDayOrMultiDay } from '../../util/core/daySource';
 import Text from '../ui/Text';
 import { getLaneTop } from './gridMetrics';
 
-/** `barColors` comes from getBarColors. An end that continues in another week is square. */
-function EventBar({ bar, barColors, metrics }) {
-  const { occurrence, column, columnCount, lane, continuesBefore, continuesAfter } = bar;
+/** An end that continues in another week is square. */
+function EventBar({
+  title,
+  color,
+  backgroundColor,
+  column,
+  columnCount,
+  lane,
+  continuesBefore,
+  continuesAfter,
+  metrics,
+}) {
   const leftInset = continuesBefore ? 0 : SIZE.hairline;
   const rightInset = continuesAfter ? 0 : SIZE.hairline;
   const frame = {
@@ -24,16 +33,15 @@ function EventBar({ bar, barColors, metrics }) {
         styles.bar,
         continuesBefore && styles.squareLeft,
         continuesAfter && styles.squareRight,
-        isAllDayOrMultiDay(occurrence) ? barColors.solid : barColors.tinted,
-        frame,
+        { ...frame, color, backgroundColor },
       ]}
     >
-      {occurrence.title}
+      {title}
     </Text>
   );
 }
 
-export default EventBar;
+export default memo(EventBar);
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSettingsStore, useViewStore } from '../../context/AppContext';
+import { useSettingsStore } from '../../context/AppContext';
 import { SIZE, SPACE } from '../../context/tokens';
 import WeekdayLabels from '../choosers/WeekdayLabels';
 import { useLayoutSize } from '../ui/useLayoutSize';
@@ -12,7 +12,6 @@ const SHORT_WINDOW_HEIGHT = 500;
 
 function MonthGrid(cellHandlers) {
   const weekStart = useSettingsStore((state) => state.weekStart);
-  const jumpCount = useViewStore((state) => state.jumpCount);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { bottom } = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
@@ -21,7 +20,7 @@ function MonthGrid(cellHandlers) {
     <View style={[styles.fill, isShortWindow && styles.buttonMargin, { marginBottom: bottom }]}>
       <WeekdayLabels />
       <View testID="month-grid" style={styles.fill} onLayout={handleLayout}>
-        {size && <MonthPager key={jumpCount} size={size} weekStart={weekStart} {...cellHandlers} />}
+        {size && <MonthPager size={size} weekStart={weekStart} {...cellHandlers} />}
       </View>
     </View>
   );

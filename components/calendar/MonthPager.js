@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useViewStore } from '../../context/AppContext';
+import { floorMod } from '../../util/core/days';
 import { getGridRange, GRID_WEEK_COUNT } from '../../util/core/monthLayout';
 import { getGridMetrics } from './gridMetrics';
 import PagerPage from './PagerPage';
@@ -10,17 +11,17 @@ import { useMonthSwipe } from './useMonthSwipe';
 import { usePressGuard } from './usePressGuard';
 
 const LONG_PRESS_MS = 400;
+const PAGE_OFFSETS = [-1, 0, 1];
 
 function MonthPager({ size, weekStart, onOpenDay, onAddEvent }) {
   const { fontScale } = useWindowDimensions();
   const daySource = useDaySource();
   const month = useViewStore((state) => state.visibleMonth);
-  const setVisibleMonth = useViewStore((state) => state.setVisibleMonth);
+  const stepMonth = useViewStore((state) => state.stepMonth);
   const { setGestureActive, handlePress } = usePressGuard(onOpenDay);
-  const { panGesture, position } = useMonthSwipe({
-    month,
+  const { panGesture, pageIndex, position } = useMonthSwipe({
     pageWidth: size.width,
-    onMonthChange: setVisibleMonth,
+    onStep: stepMonth,
     onActiveChange: setGestureActive,
   });
 
@@ -50,11 +51,13 @@ function MonthPager({ size, weekStart, onOpenDay, onAddEvent }) {
   return (
     <GestureDetector gesture={Gesture.Race(panGesture, longPressGesture)}>
       <View collapsable={false} style={styles.viewport}>
-        {[month - 1, month, month + 1].map((pageMonth) => (
+        {PAGE_OFFSETS.map((offset) => (
           <PagerPage
-            key={pageMonth}
-            month={pageMonth}
-            isCurrent={pageMonth === month}
+            // The page that leaves on one side is reused on the other.
+            key={floorMod(pageIndex + offset, PAGE_OFFSETS.length)}
+            pageIndex={pageIndex + offset}
+            month={month + offset}
+            isCurrent={offset === 0}
             position={position}
             pageWidth={size.width}
             pageProps={pageProps}

@@ -1,18 +1,23 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import MonthPage from './MonthPage';
 
-/** Positions one month in the pager. An off-screen month renders at low priority. */
-function PagerPage({ month, isCurrent, position, pageWidth, pageProps }) {
-  const deferredProps = useDeferredValue(pageProps, null);
-  const props = isCurrent ? pageProps : deferredProps;
+/** Positions one month in the pager. Only a change of the displayed month renders urgently. */
+function PagerPage({ pageIndex, month, isCurrent, position, pageWidth, pageProps }) {
+  const page = useMemo(() => <MonthPage month={month} {...pageProps} />, [month, pageProps]);
+  const deferredPage = useDeferredValue(page, null);
+  const isUrgent = isCurrent && deferredPage?.props.month !== month;
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (month - position.get()) * pageWidth }],
+    transform: [{ translateX: (pageIndex - position.get()) * pageWidth }],
   }));
   return (
-    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, offsetStyle]}>
-      {props && <MonthPage month={month} {...props} />}
+    <Animated.View
+      aria-hidden={!isCurrent}
+      inert={!isCurrent}
+      style={[StyleSheet.absoluteFill, offsetStyle]}
+    >
+      {isUrgent ? page : deferredPage}
     </Animated.View>
   );
 }

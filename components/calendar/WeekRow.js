@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../context/ThemeContext';
 import { SIZE } from '../../context/tokens';
 import { getMonth } from '../../util/core/days';
+import { isAllDayOrMultiDay } from '../../util/core/daySource';
 import DayCell from './DayCell';
 import EventBar from './EventBar';
 
@@ -9,10 +10,11 @@ function WeekRow({ week, month, metrics, findBarColors, ...cellHandlers }) {
   const styles = useStyles();
   return (
     <View style={styles.week}>
-      {week.cells.map((cell, column) => (
+      {week.cells.map(({ occurrences, ...cell }, column) => (
         <DayCell
           key={column}
-          cell={cell}
+          {...cell}
+          titleList={occurrences.map(({ title }) => title).join(', ')}
           isInMonth={getMonth(cell.day) === month}
           metrics={metrics}
           {...cellHandlers}
@@ -20,11 +22,14 @@ function WeekRow({ week, month, metrics, findBarColors, ...cellHandlers }) {
       ))}
       {/* The accessible name of each cell already includes these titles. */}
       <View aria-hidden style={styles.bars}>
-        {week.bars.map((bar) => (
+        {week.bars.map(({ occurrence, ...bar }) => (
           <EventBar
             key={`${bar.column}/${bar.lane}`}
-            bar={bar}
-            barColors={findBarColors(bar.occurrence.colorId)}
+            {...bar}
+            {...findBarColors(occurrence.colorId)[
+              isAllDayOrMultiDay(occurrence) ? 'solid' : 'tinted'
+            ]}
+            title={occurrence.title}
             metrics={metrics}
           />
         ))}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -17,11 +17,24 @@ const PROJECTION_SECONDS = 0.2;
 const PAGE_THRESHOLD = 0.3;
 const SETTLE_TIMING = { duration: DURATION_MS.pageSettle, easing: Easing.out(Easing.cubic) };
 
-/** Returns the pan gesture and `position`, the shared fractional month in the viewport. */
-export function useMonthSwipe({ month, pageWidth, onMonthChange, onActiveChange }) {
-  const position = useSharedValue(month);
-  const dragStartPosition = useSharedValue(month);
-  const settledMonth = useSharedValue(month);
+/**
+ * Returns the pan gesture, the current `pageIndex`, and `position`, the shared fractional page
+ * index in the viewport. `onStep` receives -1, 0 or 1 when a swipe ends.
+ */
+export function useMonthSwipe({ pageWidth, onStep, onActiveChange }) {
+  const [pageIndex, setPageIndex] = useState(0);
+  const position = useSharedValue(0);
+  const dragStartPosition = useSharedValue(0);
+  const settledIndex = useSharedValue(0);
+
+  const handleSwipeEnd = useCallback(
+    (step) => {
+      setPageIndex((index) => index + step);
+      onStep(step);
+      onActiveChange(false);
+    },
+    [onActiveChange, onStep],
+  );
 
   const panGesture = useMemo(
     () =>
@@ -35,19 +48,18 @@ export function useMonthSwipe({ month, pageWidth, onMonthChange, onActiveChange 
         })
         .onUpdate(({ translationX }) => {
           const dragged = dragStartPosition.get() - translationX / pageWidth;
-          position.set(clamp(dragged, settledMonth.get() - 1, settledMonth.get() + 1));
+          position.set(clamp(dragged, settledIndex.get() - 1, settledIndex.get() + 1));
         })
         .onEnd(({ translationX, velocityX }) => {
           const pageOffset = -(translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
           const step = Math.abs(pageOffset) > PAGE_THRESHOLD ? Math.sign(pageOffset) : 0;
-          const targetMonth = settledMonth.get() + step;
-          settledMonth.set(targetMonth);
-          position.set(withTiming(targetMonth, SETTLE_TIMING));
-          scheduleOnRN(onMonthChange, targetMonth);
-          scheduleOnRN(onActiveChange, false);
+          const targetIndex = settledIndex.get() + step;
+          settledIndex.set(targetIndex);
+          position.set(withTiming(targetIndex, SETTLE_TIMING));
+          scheduleOnRN(handleSwipeEnd, step);
         }),
-    [dragStartPosition, onActiveChange, onMonthChange, pageWidth, position, settledMonth],
+    [dragStartPosition, onActiveChange, handleSwipeEnd, pageWidth, position, settledIndex],
   );
 
-  return { panGesture, position };
+  return { panGesture, pageIndex, position };
 }

@@ -13,14 +13,15 @@ export function getGridRange(month, weekStart) {
   return { fromDay, toDay: fromDay + GRID_WEEK_COUNT * 7 - 1 };
 }
 
-function createCell(content) {
-  const holidayLabel = [...new Set(content.holidays.map(({ localName }) => localName))].join(', ');
+function createCell({ day, holidays, occurrences }) {
+  const holidayLabel = [...new Set(holidays.map(({ localName }) => localName))].join(', ');
   return {
-    ...content,
+    day,
+    occurrences,
     holidayLabel,
     holidayLaneCount: 0,
     usedLanes: new Set(),
-    hiddenCount: content.occurrences.length,
+    hiddenCount: occurrences.length,
   };
 }
 

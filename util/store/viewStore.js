@@ -10,7 +10,7 @@ export function createViewStore(clock) {
   const store = createStore((set, get) => ({
     /** The day of the last jump. */
     targetDay: getToday(),
-    /** Increments on each jump; the grid and the list use it as their React key. */
+    /** Increments on each jump; the list uses it as its React key. */
     jumpCount: 0,
     visibleMonth: getMonth(getToday()),
     /** `{context, onDone}`: the editor's request to the recurrence picker. */
@@ -20,6 +20,7 @@ export function createViewStore(clock) {
       set({ targetDay: day, visibleMonth: getMonth(day), jumpCount: get().jumpCount + 1 }),
     jumpToMonth: (month) => get().jumpToDay(getOpeningDay(month)),
     setVisibleMonth: (visibleMonth) => set({ visibleMonth }),
+    stepMonth: (step) => set({ visibleMonth: get().visibleMonth + step }),
     setRuleRequest: (ruleRequest) => set({ ruleRequest }),
 
     /** Returns the day of the visible month at which the list opens. */
