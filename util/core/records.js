@@ -66,7 +66,7 @@
  *
  * @typedef {{countryCode: string, year: number, holidays: Holiday[], lastFetched: string}} HolidayYear
  */
-import { isSupportedZone } from './zones';
+import { isSupportedZone } from './zoneOffsets';
 
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const DATE_TIME_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d$/;
