@@ -1,17 +1,12 @@
-const { existsSync } = require('node:fs');
-const path = require('node:path');
-
-const ANDROID_FIREBASE_FILE = './google-services.json';
-const IOS_FIREBASE_FILE = './GoogleService-Info.plist';
+const { FIREBASE_FILES, hasFirebaseFile } = require('./plugins/firebaseFiles');
 
 /** Adds Firebase to app.json only if a config file exists; its plugins fail without one. */
-module.exports = ({ config, projectRoot }) => {
-  const hasFile = (file) => existsSync(path.join(projectRoot, file));
-  if (![ANDROID_FIREBASE_FILE, IOS_FIREBASE_FILE].some(hasFile)) return config;
+module.exports = function extendConfig({ config }) {
+  if (!config.platforms.some(hasFirebaseFile)) return config;
   return {
     ...config,
-    android: { ...config.android, googleServicesFile: ANDROID_FIREBASE_FILE },
-    ios: { ...config.ios, googleServicesFile: IOS_FIREBASE_FILE },
+    android: { ...config.android, googleServicesFile: FIREBASE_FILES.android },
+    ios: { ...config.ios, googleServicesFile: FIREBASE_FILES.ios },
     plugins: [
       ...config.plugins,
       '@react-native-firebase/app',
