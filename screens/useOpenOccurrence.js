@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 export function useOpenOccurrence() {
   const navigation = useNavigation();
   return useCallback(
-    ({ eventId, originalStart }) => navigation.navigate('EventDetail', { eventId, originalStart }),
+    ({ eventId, originalStart }) => {
+      Keyboard.dismiss();
+      navigation.navigate('EventDetail', { eventId, originalStart });
+    },
     [navigation],
   );
 }

@@ -58,7 +58,8 @@ function AgendaList({ onOpenOccurrence }) {
         getFixedItemSize={getRowHeight}
         estimatedItemSize={metrics.rowHeight}
         renderItem={renderRow}
-        initialScrollIndex={initialIndex}
+        // The offset keeps rounding from making the previous row, and its month, the top one.
+        initialScrollIndex={{ index: initialIndex, viewPosition: 0, viewOffset: -SIZE.hairline }}
         onFirstVisibleItemChanged={handleTopRowChange}
         onLayout={handleLayout}
         ListFooterComponent={footer}

@@ -23,7 +23,9 @@ function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
   const rows = useMemo(() => createDayRows(daySource.listDays(day, day)[0]), [day, daySource]);
   const eventCount = rows.filter(({ occurrence }) => occurrence).length;
   const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_RATIO;
-  const visibleRowCount = maxHeight / metrics.rowHeight;
+  // A half-visible last row shows that the list scrolls.
+  const visibleRowCount = Math.round(maxHeight / metrics.rowHeight) - 0.5;
+  const height = Math.min(visibleRowCount, rows.length) * metrics.rowHeight;
 
   const openOccurrence = (occurrence) => sheet.close(() => onOpenOccurrence(occurrence));
   const renderRow = ({ item }) =>
@@ -46,7 +48,7 @@ function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
       ])}
       hasScrollingBody={rows.length > visibleRowCount - 1}
     >
-      <View style={[styles.list, { height: Math.min(maxHeight, rows.length * metrics.rowHeight) }]}>
+      <View style={[styles.list, { height }]}>
         <Deferred>
           <FlatList
             data={rows}

@@ -11,7 +11,11 @@ import { useMonthSwipe } from './useMonthSwipe';
 import { usePressGuard } from './usePressGuard';
 
 const LONG_PRESS_MS = 400;
-const PAGE_OFFSETS = [-1, 0, 1];
+
+/** Returns each slot's offset from the current page. The slot that leaves on one side is reused. */
+function listSlotOffsets(pageIndex) {
+  return [0, 1, 2].map((slot) => floorMod(slot - pageIndex + 1, 3) - 1);
+}
 
 function MonthPager({ size, weekStart, onOpenDay, onAddEvent }) {
   const { fontScale } = useWindowDimensions();
@@ -51,10 +55,9 @@ function MonthPager({ size, weekStart, onOpenDay, onAddEvent }) {
   return (
     <GestureDetector gesture={Gesture.Race(panGesture, longPressGesture)}>
       <View collapsable={false} style={styles.viewport}>
-        {PAGE_OFFSETS.map((offset) => (
+        {listSlotOffsets(pageIndex).map((offset, slot) => (
           <PagerPage
-            // The page that leaves on one side is reused on the other.
-            key={floorMod(pageIndex + offset, PAGE_OFFSETS.length)}
+            key={slot}
             pageIndex={pageIndex + offset}
             month={month + offset}
             isCurrent={offset === 0}

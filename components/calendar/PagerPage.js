@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import MonthPage from './MonthPage';
 
-/** Positions one month in the pager. Only a change of the displayed month renders urgently. */
+/** Positions one month in the pager. It renders at low priority, unless it is in view and empty. */
 function PagerPage({ pageIndex, month, isCurrent, position, pageWidth, pageProps }) {
-  const page = useMemo(() => <MonthPage month={month} {...pageProps} />, [month, pageProps]);
-  const deferredPage = useDeferredValue(page, null);
-  const isUrgent = isCurrent && deferredPage?.props.month !== month;
+  const content = useMemo(
+    () => ({ pageIndex, props: { ...pageProps, month } }),
+    [month, pageIndex, pageProps],
+  );
+  const deferredContent = useDeferredValue(content, null);
+  const isUrgent = isCurrent && deferredContent?.pageIndex !== pageIndex;
+  const renderedContent = isUrgent ? content : deferredContent;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (pageIndex - position.get()) * pageWidth }],
   }));
@@ -17,7 +21,7 @@ function PagerPage({ pageIndex, month, isCurrent, position, pageWidth, pageProps
       inert={!isCurrent}
       style={[StyleSheet.absoluteFill, offsetStyle]}
     >
-      {isUrgent ? page : deferredPage}
+      {renderedContent && <MonthPage {...renderedContent.props} />}
     </Animated.View>
   );
 }

@@ -1,17 +1,16 @@
 import { useToday } from '../../context/AppContext';
-import { joinParts } from '../../util/core/phrases';
-import { SCOPES } from '../../util/core/scopeWording';
+import { describePromptSubject, SCOPES } from '../../util/core/scopeWording';
 import Prompt from '../ui/Prompt';
 
 const ONE_OFF_SCOPES = [{ scope: 'all', label: 'Delete event' }];
 
 function DeletePrompt({ sheet, occurrence: { title, firstDay, isRecurring }, onSelect }) {
-  const { today, dateFormat } = useToday();
+  const clock = useToday();
   return (
     <Prompt
       sheet={sheet}
       title={isRecurring ? 'Delete recurring event' : 'Delete this event?'}
-      subtitle={joinParts([title, dateFormat.formatLongDateNear(firstDay, today)])}
+      subtitle={describePromptSubject(title, firstDay, clock)}
       options={(isRecurring ? SCOPES : ONE_OFF_SCOPES).map(({ scope, label }) => ({
         label,
         tone: 'danger',

@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '../../context/tokens';
 import Card from '../ui/Card';
 import TextField from '../ui/TextField';
@@ -37,5 +37,7 @@ const styles = StyleSheet.create({
     minHeight: 2 * SIZE.touchTarget,
     maxHeight: 5 * SIZE.touchTarget,
     paddingVertical: SPACE.card,
+    // A native multiline input grows with its content by default.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 });

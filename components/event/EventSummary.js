@@ -19,6 +19,8 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import { useAsyncAction } from '../ui/useAsyncAction';
 
+const MAX_DISPLAY_TITLE_LENGTH = 60;
+
 function EventSummary({ event, occurrence }) {
   const { links } = useServices();
   const { dateFormat } = useToday();
@@ -39,7 +41,7 @@ function EventSummary({ event, occurrence }) {
         </View>
         <Text
           role="heading"
-          variant="display"
+          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'header' : 'display'}
           selectable
           maxFontSizeMultiplier={MAX_FONT_SCALE.grid}
         >
@@ -71,13 +73,16 @@ function EventSummary({ event, occurrence }) {
             role="link"
             icon={Link}
             label={formatUrl(url)}
+            labelProps={{ numberOfLines: 2 }}
             tone="accent"
             onPress={() => runAction(() => links.openWebPage(url))}
           />
         )}
       </Card>
       <Notice message={error && 'No app on this phone could open the link.'} />
-      <Card>{notes && <Row icon={NotebookText} label={notes} isSelectable />}</Card>
+      <Card>
+        {notes && <Row icon={NotebookText} label={notes} labelProps={{ selectable: true }} />}
+      </Card>
     </>
   );
 }

@@ -15,16 +15,20 @@ function Row({
   value,
   trailing,
   hasChevron,
-  isSelectable,
+  labelProps,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
-      {icon && <Icon glyph={icon} />}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon glyph={icon} />
+        </View>
+      )}
       {leading}
       <View style={[styles.labels, !value && styles.flexible]}>
-        <Text tone={tone} selectable={isSelectable}>
+        <Text tone={tone} {...labelProps}>
           {label}
         </Text>
         {Boolean(description) && (
@@ -48,6 +52,8 @@ export default Row;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.row },
+  // Centered beside up to two lines, and at the top beside more.
+  icon: { alignSelf: 'stretch', justifyContent: 'center', maxHeight: SIZE.row + SIZE.icon },
   labels: { paddingVertical: SPACE.md },
   flexible: { flex: 1 },
   value: { textAlign: 'right' },

@@ -53,6 +53,7 @@ function Sheet({ sheet, title, subtitle, isDialog, hasScrollingBody = true, chil
     >
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top + SPACE.lg }]}
       >
         <View
@@ -71,7 +72,7 @@ export default Sheet;
 
 const useStyles = createStyleHook((palette) => ({
   modal: { margin: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     ...CONTENT_COLUMN,
     flexShrink: 1,

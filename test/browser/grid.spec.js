@@ -46,3 +46,17 @@ test('a swipe down on a row closes the Day sheet without opening the event', asy
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getButton(page, 'Add event')).toBeVisible();
 });
+
+test('a tap works after a long-press', async ({ page }) => {
+  await getDayCell(page, '21 May').click({ delay: 900 });
+  await clickButtons(page, 'Cancel');
+  await getDayCell(page, '21 May').click({ delay: 100 });
+  await expect(page.getByRole('dialog', { name: 'Friday, 21 May' })).toBeVisible();
+});
+
+test('a tap on the backdrop closes the Day sheet', async ({ page }) => {
+  await getDayCell(page, '11 May').click();
+  await getButton(page, 'Add').hover();
+  await page.mouse.click(200, 150);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { buildEvent, buildRule } from '../../dev/sampleRecords';
-import { clickButtons, getButton, getOption, goToMonth, openApp } from '../support/pageDriver';
+import {
+  clickButtons,
+  getButton,
+  getField,
+  getOption,
+  goToMonth,
+  openApp,
+} from '../support/pageDriver';
 
 const DAILY_EVENT = buildEvent({ start: '2020-01-01T08:00', rule: buildRule('daily') });
 
@@ -77,4 +84,30 @@ test('Today returns from another month', async ({ page }) => {
   await goToMonth(page, 'Dec');
   await clickButtons(page, 'Today');
   await expect(getButton(page, /, 11 May 2027/)).toBeInViewport();
+});
+
+test('an empty list shows the whole section for today', async ({ page }) => {
+  await openList(page);
+  await expect(page.getByRole('heading', { name: /Today/ })).toBeInViewport({ ratio: 1 });
+});
+
+test('the list stays on today when holidays arrive around it', async ({ page }) => {
+  await openList(page);
+  await clickButtons(page, 'Settings', 'Add country', /^Germany/);
+  await expect(page.getByText('Fetched today')).toBeVisible();
+  await clickButtons(page, 'Back');
+  await expect(page.getByText('Pfingstmontag').first()).toBeAttached();
+  await expect(page.getByRole('heading', { name: /Today/ })).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'May 2027')).toBeVisible();
+});
+
+test('after Save the list shows the date of the event', async ({ page }) => {
+  await openList(page, { events: [DAILY_EVENT] });
+  await clickButtons(page, 'Add event');
+  await getField(page, 'Title').fill('Haircut');
+  await clickButtons(page, /^Start date/, 'Next month');
+  await getOption(page, 'Friday, 25 June 2027').click();
+  await clickButtons(page, 'Save');
+  await expect(getButton(page, /^Haircut/)).toBeInViewport();
+  await expect(getButton(page, 'June 2027')).toBeVisible();
 });

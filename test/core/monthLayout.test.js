@@ -44,6 +44,11 @@ test('a holiday name wraps where there is room', () => {
   );
 });
 
+test('a holiday name wraps above a multi-day bar', () => {
+  const events = [buildEvent({ start: '2027-03-01', end: '2027-03-03' })];
+  expect(layOutEvents(events, { holidays: HOLIDAYS }).bars[0].lane).toBe(2);
+});
+
 test('a multi-day event is one bar, clipped to the week', () => {
   expect(layOutEvents([buildEvent({ start: '2027-02-26', end: '2027-03-03' })]).bars).toMatchObject(
     [{ column: 0, columnCount: 3, lane: 0, continuesBefore: true, continuesAfter: false }],

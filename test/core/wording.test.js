@@ -29,7 +29,7 @@ test.each([
 test.each([
   [0, { times: ['22:00'], progress: 'Day 1 of 3' }],
   [1, { times: ['All day'], progress: 'Day 2 of 3' }],
-  [2, { times: ['until 06:00'], progress: 'Day 3 of 3' }],
+  [2, { times: ['until\n06:00'], progress: 'Day 3 of 3' }],
 ])('day offset %i of a long event reads %j', (dayOffset, expected) => {
   const [occurrence] = listOccurrences([
     buildEvent({ start: '2027-05-11T22:00', end: '2027-05-13T06:00' }),

@@ -34,13 +34,11 @@ function addHolidayLane(cell) {
   cell.holidayLaneCount++;
 }
 
-/** A holiday name wraps only if that displaces neither a bar nor the overflow marker. */
-function shouldWrapHoliday(cell, { laneCount, charactersPerLine }) {
+function canWrapHoliday(cell, { laneCount, charactersPerLine }) {
   const labelWidth = cell.holidayLabel.replace(WIDE_CHARACTER_PATTERN, '__').length;
+  // The extra lane is for the overflow marker.
   const eventLaneCount = Math.min(cell.occurrences.length, MAX_BARS_PER_CELL + 1);
-  return (
-    labelWidth > charactersPerLine && !cell.usedLanes.has(1) && eventLaneCount + 2 <= laneCount
-  );
+  return labelWidth > charactersPerLine && eventLaneCount + 2 <= laneCount;
 }
 
 /** Reserves the first lane that is free in all of `cells`. Returns null if there is none. */
@@ -57,14 +55,7 @@ function reserveLane(cells, laneCount) {
   return null;
 }
 
-/**
- * Returns `bars` and `cells`. A cell's `overflowLane` is the lane under its last bar, or null if
- * the cell is full and the overflow marker belongs beside the day number.
- *
- * @param {import('./daySource').DayContent[]} days The seven days of the week.
- * @param {{laneCount: number, charactersPerLine: number}} capacity What fits in one cell.
- */
-export function layOutWeek(days, capacity) {
+function assignLanes(days, capacity, { wrapsHolidays }) {
   const { laneCount } = capacity;
   const cells = days.map(createCell);
   const bars = [];
@@ -87,6 +78,7 @@ export function layOutWeek(days, capacity) {
     // In a one-lane cell an event takes priority; the day number's color still marks the holiday.
     const requiredLaneCount = cell.occurrences.length > 0 ? 2 : 1;
     if (cell.holidayLabel && laneCount >= requiredLaneCount) addHolidayLane(cell);
+    if (wrapsHolidays && canWrapHoliday(cell, capacity)) addHolidayLane(cell);
   }
   // Multi-day bars go first, because each needs the same lane in several cells.
   cells.forEach((cell, column) => {
@@ -95,7 +87,6 @@ export function layOutWeek(days, capacity) {
     }
   });
   cells.forEach((cell, column) => {
-    if (shouldWrapHoliday(cell, capacity)) addHolidayLane(cell);
     const singleDay = cell.occurrences.filter((occurrence) => !isMultiDay(occurrence));
     for (const occurrence of singleDay.slice(0, MAX_BARS_PER_CELL)) addBar(occurrence, column);
   });
@@ -107,6 +98,21 @@ export function layOutWeek(days, capacity) {
       return { ...cell, overflowLane: nextLane < laneCount ? nextLane : null };
     }),
   };
+}
+
+/**
+ * Returns `bars` and `cells`. A cell's `overflowLane` is the lane under its last bar, or null if
+ * the cell is full and the overflow marker belongs beside the day number.
+ *
+ * @param {import('./daySource').DayContent[]} days The seven days of the week.
+ * @param {{laneCount: number, charactersPerLine: number}} capacity What fits in one cell.
+ */
+export function layOutWeek(days, capacity) {
+  const unwrapped = assignLanes(days, capacity, { wrapsHolidays: false });
+  if (days.every(({ holidays }) => holidays.length === 0)) return unwrapped;
+  // Wrapping pushes multi-day bars down in other cells too, where it must not hide an event.
+  const wrapped = assignLanes(days, capacity, { wrapsHolidays: true });
+  return wrapped.bars.length < unwrapped.bars.length ? unwrapped : wrapped;
 }
 
 export function layOutMonth(days, capacity) {

@@ -20,7 +20,7 @@ export function describeOccurrenceOnDay(occurrence, day, dateFormat) {
 
   const startTime = formatIsoTime(start, dateFormat);
   const endTime = formatIsoTime(end, dateFormat);
-  if (day > firstDay) return { times: [`until ${endTime}`], progress };
+  if (day > firstDay) return { times: [`until\n${endTime}`], progress };
   return { times: day < lastDay || start === end ? [startTime] : [startTime, endTime], progress };
 }
 

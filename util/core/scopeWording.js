@@ -2,6 +2,8 @@ import { compileEvent } from './expansion';
 import { formatCount, joinParts } from './phrases';
 import { planSeriesEdit } from './series';
 
+const MAX_PROMPT_TITLE_LENGTH = 50;
+
 export const SCOPES = [
   { scope: 'this', label: 'This event' },
   { scope: 'following', label: 'This and following' },
@@ -27,4 +29,13 @@ export function describeEditScope(event, edit, dateFormat) {
   const loss =
     plan.lostEditCount && `${formatCount(plan.lostEditCount, 'edited event')} will be lost.`;
   return { description: joinParts([ending, loss], ' ') };
+}
+
+/** Example: 'Team sync · Tuesday, 11 May'. A long title is shortened so that the date fits. */
+export function describePromptSubject(title, day, { today, dateFormat }) {
+  const shortTitle = Array.from(title).slice(0, MAX_PROMPT_TITLE_LENGTH).join('');
+  return joinParts([
+    shortTitle === title ? title : `${shortTitle}…`,
+    dateFormat.formatLongDateNear(day, today),
+  ]);
 }
