@@ -28,7 +28,7 @@ module.exports = {
   projects: [
     {
       displayName: 'core',
-      testMatch: ['<rootDir>/test/{core,store,http}/*.test.js'],
+      testMatch: ['<rootDir>/test/{config,core,http,store}/*.test.js'],
       testEnvironment: '<rootDir>/test/support/zoneEnvironment.js',
     },
     createPlatformProject('ios'),

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { memo, useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,6 +8,7 @@ import Banner from '../ui/Banner';
 import EmptyState from '../ui/EmptyState';
 import Text from '../ui/Text';
 import { useLayoutSize } from '../ui/useLayoutSize';
+import VirtualList from '../ui/VirtualList';
 import AgendaRow, { getAgendaRowHeight } from './AgendaRow';
 import { useAgendaWindow } from './useAgendaWindow';
 import { useRowMetrics } from './useRowMetrics';
@@ -49,7 +49,7 @@ function AgendaList({ onOpenOccurrence }) {
   return (
     <View style={styles.container}>
       {!hasEvents && !isBlank && <Banner isError={false} message={EMPTY_HINT} />}
-      <LegendList
+      <VirtualList
         testID="agenda-list"
         data={rows}
         extraData={metrics}
@@ -64,11 +64,9 @@ function AgendaList({ onOpenOccurrence }) {
         onLayout={handleLayout}
         ListFooterComponent={footer}
         maintainVisibleContentPosition
-        recycleItems
         showImmediately
         scrollsToTop={false}
         showsVerticalScrollIndicator={false}
-        style={styles.list}
       />
     </View>
   );
@@ -78,6 +76,5 @@ export default memo(AgendaList);
 
 const useStyles = createStyleHook((palette) => ({
   container: { flex: 1, borderTopWidth: SIZE.hairline, borderTopColor: palette.line },
-  list: { flex: 1 },
   endNote: { padding: SPACE.lg, textAlign: 'center' },
 }));

@@ -16,7 +16,7 @@ function EntryLayout({ metrics, times, marker, title, detail, tone, trailing, ..
         </Text>
         {times.length > 1 && (
           <Text {...timeProps} tone="softInk">
-            {times.slice(1).join('\n')}
+            {times[1]}
           </Text>
         )}
       </View>

@@ -1,7 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { StyleSheet } from 'react-native';
 import { SIZE } from '../../context/tokens';
 import { getMinuteOfDay, MINUTES_PER_DAY } from '../../util/core/days';
+import VirtualList from '../ui/VirtualList';
 import TimeStep from './TimeStep';
 
 const STEP_MINUTES = 15;
@@ -27,7 +27,7 @@ function TimeSteps({ minuteOfDay, firstMinute = 0, getDuration, onSelect }) {
   );
 
   return (
-    <LegendList
+    <VirtualList
       data={steps}
       extraData={minuteOfDay}
       keyExtractor={String}
@@ -35,8 +35,6 @@ function TimeSteps({ minuteOfDay, firstMinute = 0, getDuration, onSelect }) {
       getFixedItemSize={() => SIZE.touchTarget}
       estimatedItemSize={SIZE.touchTarget}
       initialScrollIndex={Math.max(0, steps.indexOf(minuteOfDay) - 2)}
-      keyboardShouldPersistTaps="handled"
-      recycleItems
       style={styles.list}
     />
   );

@@ -24,19 +24,31 @@ function ResultEntry({ occurrence, query, metrics, onPress }) {
   const date = firstDay === today ? 'Today' : dateFormat.formatShortDate(firstDay);
   const time = allDay ? 'All day' : formatIsoTime(start, dateFormat);
   const year = getYear(firstDay);
+  const isThisYear = year === getYear(today);
   const titleMatch = renderMatch(title, query);
   const detailMatch =
     renderMatch(location, query) ?? (titleMatch ? null : renderMatch(notes, query));
+  const detail = detailMatch ?? location;
   const nameParts = [title, dateFormat.formatFullDate(firstDay), time, location, color.name];
 
   return (
     <EntryLayout
       aria-label={joinParts([...nameParts, isRecurring && 'Repeats'], ', ')}
       metrics={metrics}
-      times={[date, year === getYear(today) ? time : year]}
+      times={[date, isThisYear ? time : year]}
       marker={<ColorDot hex={color.hex} />}
       title={titleMatch ?? title}
-      detail={detailMatch ?? location}
+      detail={
+        isThisYear ? (
+          detail
+        ) : (
+          <>
+            {time}
+            {detail && ' · '}
+            {detail}
+          </>
+        )
+      }
       trailing={isRecurring && <Icon glyph={Repeat} size={SIZE.markerIcon} />}
       onPress={() => onPress(occurrence)}
     />

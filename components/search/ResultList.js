@@ -1,9 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../context/tokens';
 import { useRowMetrics } from '../calendar/useRowMetrics';
+import VirtualList from '../ui/VirtualList';
 import ResultRow, { getResultRowHeight } from './ResultRow';
 import ResultToolbar from './ResultToolbar';
 
@@ -40,7 +39,7 @@ function ResultList({ results, query, onOpenOccurrence }) {
   return (
     <>
       <ResultToolbar results={results} onSelectGroup={scrollToGroup} />
-      <LegendList
+      <VirtualList
         ref={listRef}
         testID="search-results"
         data={rows}
@@ -49,18 +48,10 @@ function ResultList({ results, query, onOpenOccurrence }) {
         getFixedItemSize={(row) => getResultRowHeight(row, metrics)}
         estimatedItemSize={metrics.rowHeight}
         renderItem={renderRow}
-        recycleItems
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + SPACE.lg }}
-        style={styles.list}
       />
     </>
   );
 }
 
 export default ResultList;
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-});

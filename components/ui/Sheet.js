@@ -4,7 +4,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../context/ThemeContext';
-import { CONTENT_COLUMN, DURATION_MS, RADIUS, SPACE } from '../../context/tokens';
+import { CONTENT_COLUMN, DURATION_MS, RADIUS, SIZE, SPACE } from '../../context/tokens';
 import SheetBackdrop from './SheetBackdrop';
 import SheetHeader from './SheetHeader';
 
@@ -79,6 +79,7 @@ const useStyles = createStyleHook((palette) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.paper,
+    boxShadow: `0 0 0 ${SIZE.hairline}px ${palette.line}`,
     userSelect: 'none',
   },
 }));

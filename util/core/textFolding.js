@@ -52,6 +52,7 @@ const getSortKey = memoize(foldText);
 
 /** Alphabetical order that is the same on every device. */
 export function compareText(a, b) {
+  if (a === b) return 0;
   const keyA = getSortKey(a);
   const keyB = getSortKey(b);
   if (keyA === keyB) return 0;
