@@ -109,6 +109,16 @@ test('rejects at the timeout if the body never ends', async () => {
   await expect(service.getHolidays('DE', 2027)).rejects.toThrow('exceeded 10000 ms');
 });
 
+test('rejects after 10 s even if the read of the body ignores the abort', async () => {
+  jest
+    .spyOn(global, 'fetch')
+    .mockResolvedValueOnce({ ok: true, json: () => new Promise(() => {}) });
+  const request = service.getHolidays('DE', 2027);
+  jest.advanceTimersByTime(10_000);
+  jest.clearAllTimers();
+  await expect(request).rejects.toThrow('exceeded');
+});
+
 test.each([...FAILURES, ...NO_DATA_RESPONSES])(
   '%s leaves the cache unchanged',
   async (_, respond) => {

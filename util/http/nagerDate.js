@@ -42,11 +42,19 @@ async function requestRecords(url, { signal, toRecord, isRecord }) {
 /** Requests `urls` in order until one returns records. Resolves to the result of each attempt. */
 async function requestInOrder(urls, parser) {
   const controller = new AbortController();
-  const timeoutId = setTimeout(() => controller.abort(), TIMEOUT_MS);
+  let timeoutId;
+  // An abort is not sufficient: on Android, expo/fetch never settles an aborted body read.
+  const timeout = new Promise((_, reject) => {
+    timeoutId = setTimeout(() => {
+      reject(new Error(`The holiday request exceeded ${TIMEOUT_MS} ms`));
+      controller.abort();
+    }, TIMEOUT_MS);
+  });
+
   const attempts = [];
   for (const url of urls) {
-    const attempt = await requestRecords(url, { ...parser, signal: controller.signal });
-    if (controller.signal.aborted) throw new Error(`GET ${url} exceeded ${TIMEOUT_MS} ms`);
+    const request = requestRecords(url, { ...parser, signal: controller.signal });
+    const attempt = await Promise.race([request, timeout]);
     attempts.push(attempt);
     if (attempt.records) break;
   }
