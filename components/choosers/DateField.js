@@ -1,22 +1,13 @@
 import { useToday } from '../../context/AppContext';
-import Chip from '../ui/Chip';
-import { useSheet } from '../ui/useSheet';
 import DateSheet from './DateSheet';
+import SheetField from './SheetField';
 
 function DateField({ label, day, tone, onChange }) {
-  const sheet = useSheet();
   const text = useToday().dateFormat.formatFieldDate(day);
-  return (
-    <>
-      <Chip
-        aria-label={`${label}, ${text}`}
-        label={text}
-        tone={tone}
-        onPress={() => sheet.open()}
-      />
-      {sheet.isMounted && <DateSheet sheet={sheet} title={label} day={day} onSelect={onChange} />}
-    </>
+  const renderSheet = (sheet) => (
+    <DateSheet sheet={sheet} title={label} day={day} onSelect={onChange} />
   );
+  return <SheetField label={label} text={text} tone={tone} renderSheet={renderSheet} />;
 }
 
 export default DateField;

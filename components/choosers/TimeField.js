@@ -1,24 +1,13 @@
 import { useToday } from '../../context/AppContext';
-import Chip from '../ui/Chip';
-import { useSheet } from '../ui/useSheet';
+import SheetField from './SheetField';
 import TimeSheet from './TimeSheet';
 
 function TimeField({ label, tone, onChange, ...stepProps }) {
-  const sheet = useSheet();
   const text = useToday().dateFormat.formatTime(stepProps.minuteOfDay);
-  return (
-    <>
-      <Chip
-        aria-label={`${label}, ${text}`}
-        label={text}
-        tone={tone}
-        onPress={() => sheet.open()}
-      />
-      {sheet.isMounted && (
-        <TimeSheet sheet={sheet} title={label} onSelect={onChange} {...stepProps} />
-      )}
-    </>
+  const renderSheet = (sheet) => (
+    <TimeSheet sheet={sheet} title={label} onSelect={onChange} {...stepProps} />
   );
+  return <SheetField label={label} text={text} tone={tone} renderSheet={renderSheet} />;
 }
 
 export default TimeField;

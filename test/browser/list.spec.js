@@ -111,3 +111,15 @@ test('after Save the list shows the date of the event', async ({ page }) => {
   await expect(getButton(page, /^Haircut/)).toBeInViewport();
   await expect(getButton(page, 'June 2027')).toBeVisible();
 });
+
+test('holidays that arrive above the first row do not move it', async ({ page }) => {
+  await openList(page, { query: '?holidays=slow' });
+  await clickButtons(page, 'Settings', 'Add country', /^Germany/);
+  await expect(page.getByText('Fetched today')).toBeVisible();
+  await clickButtons(page, 'Back');
+  await page.getByRole('heading', { name: /Today/ }).hover();
+  await page.mouse.wheel(0, -2000);
+  await expect(page.getByText('Nothing earlier')).toBeInViewport();
+  await expect(page.getByText('Nothing earlier')).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Friday, 1 January 2027' })).toBeInViewport();
+});

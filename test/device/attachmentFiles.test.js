@@ -3,7 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { Platform, Share } from 'react-native';
 import { attachmentFiles } from '../../util/device/attachmentFiles';
 
-jest.mock('expo-intent-launcher');
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
 const LOCAL_PATH = 'attachments/a1.pdf';
 let pickedFile;

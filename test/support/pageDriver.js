@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Tuesday, 11 May 2027, 08:20 in Berlin. */
-export const BROWSER_NOW = new Date('2027-05-11T06:20Z');
+const BROWSER_NOW = new Date('2027-05-11T06:20Z');
 
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 export const getOption = (page, name) => page.getByRole('radio', { name, exact: true });

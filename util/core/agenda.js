@@ -47,6 +47,11 @@ function createSection(content, today) {
   return rows;
 }
 
+/** The key changes when earlier rows arrive, so the list does not anchor its position to this row. */
+function createStartRow(day) {
+  return { key: `start/${day}`, type: 'start', day };
+}
+
 function insertMonthLabels(rows) {
   const labelledRows = [];
   let monthEndDay = -Infinity;
@@ -132,7 +137,7 @@ export function createAgenda(daySource, { anchorDay, today }) {
       const later = loadPages(centerPage, 1);
       cachedPages = new Map([...earlier.entries.reverse(), ...later.entries]);
       const rows = insertMonthLabels([].concat(...cachedPages.values()));
-      if (earlier.isExhausted) rows.unshift({ key: 'start', type: 'start', day: rows[0].day });
+      if (earlier.isExhausted) rows.unshift(createStartRow(rows[0].day));
       return { rows, hasEnd: later.isExhausted };
     },
   };
