@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../context/AppContext';
 import { SPACE } from '../../context/tokens';
@@ -27,7 +27,11 @@ function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
   const visibleRowCount = Math.round(maxHeight / metrics.rowHeight) - 0.5;
   const height = Math.min(visibleRowCount, rows.length) * metrics.rowHeight;
 
-  const openOccurrence = (occurrence) => sheet.close(() => onOpenOccurrence(occurrence));
+  const { close: closeSheet } = sheet;
+  const openOccurrence = useCallback(
+    (occurrence) => closeSheet(() => onOpenOccurrence(occurrence)),
+    [closeSheet, onOpenOccurrence],
+  );
   const renderRow = ({ item }) =>
     item.holiday ? (
       // Claims the touch, which the sheet's swipe responder would keep from scrolling the list.
@@ -65,7 +69,7 @@ function DaySheet({ sheet, day, onOpenOccurrence, onAddEvent }) {
         icon={Plus}
         label="Add"
         style={styles.addButton}
-        onPress={() => sheet.close(() => onAddEvent(day))}
+        onPress={() => closeSheet(() => onAddEvent(day))}
       />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useToday } from '../../context/AppContext';
 import { describeOccurrenceOnDay } from '../../util/core/occurrenceWording';
 import { joinParts } from '../../util/core/phrases';
@@ -27,4 +28,4 @@ function EventEntry({ row: { occurrence, day }, metrics, onOpenOccurrence }) {
   );
 }
 
-export default EventEntry;
+export default memo(EventEntry);

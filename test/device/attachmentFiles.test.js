@@ -32,13 +32,17 @@ test('a deleted file has no URI', async () => {
 
 test('hands the file to the viewer of the platform', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
-  const { uri, contentUri } = new File(Paths.document, LOCAL_PATH);
+  jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValue('content://files/a1.pdf');
+  const { uri } = new File(Paths.document, LOCAL_PATH);
   await attachmentFiles.openFile({ localPath: LOCAL_PATH, mimeType: 'application/pdf' });
   expect([...share.mock.calls, ...startActivityAsync.mock.calls]).toEqual(
     Platform.select({
       ios: [[{ url: uri }]],
       android: [
-        ['android.intent.action.VIEW', { data: contentUri, type: 'application/pdf', flags: 1 }],
+        [
+          'android.intent.action.VIEW',
+          { data: 'content://files/a1.pdf', type: 'application/pdf', flags: 1 },
+        ],
       ],
     }),
   );
