@@ -35,7 +35,7 @@ function AgendaList({ onOpenOccurrence }) {
 
   // The footer fills the viewport, so that the last row can scroll to the top.
   const footer = hasEnd ? (
-    <View style={{ height: (listSize ?? windowSize).height - metrics.rowHeight }}>
+    <View style={{ height: (listSize ?? windowSize).height - getRowHeight(rows[rows.length - 1]) }}>
       {isBlank ? (
         <EmptyState icon={CalendarPlus} title={EMPTY_HINT} />
       ) : (

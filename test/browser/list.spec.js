@@ -123,3 +123,13 @@ test('holidays that arrive above the first row do not move it', async ({ page })
   await expect(page.getByText('Nothing earlier')).not.toBeInViewport();
   await expect(page.getByRole('heading', { name: 'Friday, 1 January 2027' })).toBeInViewport();
 });
+
+test('a yearly series scrolls on beyond the rows loaded at first', async ({ page }) => {
+  await openList(page, {
+    events: [buildEvent({ start: '2027-06-01', rule: buildRule('yearly') })],
+  });
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(getButton(page, /^June 21\d\d$/)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 15_000 });
+});
