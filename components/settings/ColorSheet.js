@@ -32,8 +32,6 @@ function ColorSheet({ sheet, color, onDelete }) {
 
   const handleSave = () =>
     runAction(async () => {
-      // Save stays tappable while the sheet animates out.
-      if (!sheet.isVisible) return;
       const message = validateColorName(name, otherColors);
       setNameError(message);
       if (message) return;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -25,6 +26,8 @@ function Sheet({ sheet, title, subtitle, isDialog, hasScrollingBody = true, chil
   const isMotionReduced = useReducedMotion();
   const inTiming = isMotionReduced ? INSTANT_MS : DURATION_MS.sheetIn;
   const outTiming = isMotionReduced ? INSTANT_MS : DURATION_MS.sheetOut;
+  const [hasOpened, setHasOpened] = useState(false);
+  const isAnimating = !hasOpened || !sheet.isVisible;
   const dismissSheet = () => sheet.close();
 
   return (
@@ -32,6 +35,7 @@ function Sheet({ sheet, title, subtitle, isDialog, hasScrollingBody = true, chil
       aria-label={title}
       isVisible={sheet.isVisible}
       {...{ [HIDDEN_CALLBACK_PROP]: sheet.handleHidden }}
+      onModalShow={() => setHasOpened(true)}
       onBackButtonPress={dismissSheet}
       onSwipeComplete={dismissSheet}
       swipeDirection="down"
@@ -58,7 +62,11 @@ function Sheet({ sheet, title, subtitle, isDialog, hasScrollingBody = true, chil
       >
         <View
           onAccessibilityEscape={dismissSheet}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, SPACE.gutter) }]}
+          style={[
+            styles.sheet,
+            isAnimating && styles.animating,
+            { paddingBottom: Math.max(insets.bottom, SPACE.gutter) },
+          ]}
         >
           <SheetHeader title={title} subtitle={subtitle} onClose={isDialog ? null : dismissSheet} />
           {children}
@@ -82,4 +90,6 @@ const useStyles = createStyleHook((palette) => ({
     boxShadow: `0 0 0 ${SIZE.hairline}px ${palette.line}`,
     userSelect: 'none',
   },
+  // The second tap of a double tap would hit whichever control is passing under the finger.
+  animating: { pointerEvents: 'box-only' },
 }));

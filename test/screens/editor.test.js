@@ -98,3 +98,19 @@ test('Undo expires after a few seconds', async () => {
   await advanceTime(8000);
   expect(screen.queryByText('Undo')).toBeNull();
 });
+
+test('a tap on a closing sheet does not change the choice', async () => {
+  await startNewEvent('Dentist');
+  await pressButton(/^Start date/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Wednesday, 20 January 2027' }));
+  await selectOption('Wednesday, 13 January 2027');
+  expect(screen.getByLabelText('Start date, Wed, 20 Jan 2027')).toBeOnTheScreen();
+});
+
+test('a tap on an opening sheet selects nothing', async () => {
+  const services = await launchApp({ events: [SERIES] });
+  await openEvent('12 January', 'Sync');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('All events');
+  expect(await readStoredEvents(services)).toEqual([SERIES]);
+});
