@@ -57,6 +57,13 @@ test('the first write stores the format version', async () => {
   expect(services.storage.values.get('dayribbon/version')).toBe('1');
 });
 
+test('a write to another table keeps the identity of the events', async () => {
+  const { calendar } = await openStores(createServices(format1));
+  const { events, saveColor } = calendar.getState();
+  await saveColor({ name: 'Family', hex: '#C98116' });
+  expect(calendar.getState().events).toBe(events);
+});
+
 test('a newer format is rejected and left unchanged', async () => {
   const valuesByKey = { ...format1, 'dayribbon/version': '2' };
   const services = createServices(valuesByKey);

@@ -73,6 +73,10 @@ export async function openDatabase(storage, reportError) {
   const readDamagedLines = (key) => contents.get(key)?.damagedLines ?? [];
   const listKeys = (table) => [...contents.keys()].filter((key) => getTableName(key) === table);
 
+  // The result keeps its identity until the table is written, so other writes re-render nothing.
+  const tableCache = new Map();
+  const readTable = memoize((table) => [].concat(...listKeys(table).map(readRecords)), tableCache);
+
   const [storedVersion] = readRecords('version');
   if (storedVersion > FORMAT_VERSION) {
     throw createStorageError(NEWER_FORMAT, `Format ${storedVersion} exceeds ${FORMAT_VERSION}`);
@@ -97,6 +101,7 @@ export async function openDatabase(storage, reportError) {
     await atomicStorage.write(serializedEntries);
     for (const [key, records] of entries) {
       contents.set(key, { records, damagedLines: readDamagedLines(key) });
+      tableCache.delete(getTableName(key));
     }
   }
 
@@ -114,7 +119,7 @@ export async function openDatabase(storage, reportError) {
     listKeys,
     readRecords,
     readDamagedLines,
-    readTable: (table) => [].concat(...listKeys(table).map(readRecords)),
+    readTable,
     writeRecords,
     runExclusive,
   };
