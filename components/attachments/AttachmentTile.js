@@ -2,32 +2,24 @@ import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../context/ThemeContext';
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACE } from '../../context/tokens';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import { useAttachmentUri } from './useAttachmentUri';
+import { useAttachmentFile } from './useAttachmentFile';
 
 function AttachmentTile({ attachment, onPress, onRemove }) {
   const styles = useStyles();
-  const { uri, isMissing } = useAttachmentUri(attachment);
-  const [hasDecodeError, setHasDecodeError] = useState(false);
-  const { fileName, kind } = attachment;
+  const { isMissing, imageProps } = useAttachmentFile(attachment);
+  const { fileName } = attachment;
 
   return (
     <View>
       <Touchable aria-label={fileName} style={styles.tile} onPress={onPress}>
-        {kind === 'image' && !isMissing && !hasDecodeError ? (
-          <Image
-            source={uri}
-            accessibilityLabel={fileName}
-            cachePolicy="memory"
-            style={StyleSheet.absoluteFill}
-            onError={() => setHasDecodeError(true)}
-          />
+        {imageProps ? (
+          <Image {...imageProps} style={StyleSheet.absoluteFill} />
         ) : (
           <>
             <Icon glyph={isMissing ? FileX : FileText} size={SIZE.largeIcon} />

@@ -2,30 +2,18 @@ import { Image } from 'expo-image';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { describeAttachment } from '../../util/core/attachments';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
-import { useAttachmentUri } from './useAttachmentUri';
+import { useAttachmentFile } from './useAttachmentFile';
 
 function PreviewPage({ attachment, onOpen }) {
-  const { uri, isMissing } = useAttachmentUri(attachment);
-  const [hasDecodeError, setHasDecodeError] = useState(false);
-  const { fileName, kind } = attachment;
+  const { isMissing, imageProps } = useAttachmentFile(attachment);
+  const { fileName } = attachment;
 
-  if (kind === 'image' && !isMissing && !hasDecodeError) {
-    return (
-      <Image
-        accessible
-        accessibilityLabel={fileName}
-        source={uri}
-        contentFit="contain"
-        cachePolicy="memory"
-        style={styles.fill}
-        onError={() => setHasDecodeError(true)}
-      />
-    );
+  if (imageProps) {
+    return <Image {...imageProps} accessible contentFit="contain" style={styles.fill} />;
   }
 
   return (

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { OPACITY, SIZE } from '../../context/tokens';
 
 /** The base of every control: a role, a minimum target size and a pressed state. */
-function Touchable({ style, pressedStyle = styles.pressed, disabled, ...props }) {
+function Touchable({ style, disabled, ...props }) {
   return (
     <Pressable
       role="button"
@@ -10,7 +10,7 @@ function Touchable({ style, pressedStyle = styles.pressed, disabled, ...props })
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && pressedStyle,
+        pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
       {...props}

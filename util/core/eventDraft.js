@@ -18,11 +18,11 @@
  * @property {import('./records').Attachment[]} attachments
  */
 import { assignAttachments } from './attachments';
-import { createWallTime, getDay, getMinuteOfDay, parseDay, parseWallTime, toIsoText } from './days';
+import { createWallTime, getDay, getMinuteOfDay, parseWallTime, toIsoText } from './days';
 import { getEndDay } from './draftTimes';
 import { getOccurrenceFields } from './overrides';
 import { isSameRule } from './ruleForm';
-import { moveRule } from './ruleMove';
+import { planRuleMove } from './ruleMove';
 import { normalizeUrl } from './urls';
 import { getWallTimeAt } from './zones';
 
@@ -110,11 +110,8 @@ export function getDraftChanges(initialDraft, draft) {
 
 /** The source's rule after the draft's change of date is applied to the whole series. */
 function getMovedSourceContext({ source: { event, originalStart }, start }) {
-  const sourceDay = parseDay(originalStart);
-  const dayShift = getDay(start) - parseDay(getOccurrenceFields(event, originalStart).start);
-  const anchorDay = sourceDay + dayShift;
-  const { rule, startDay } = moveRule(event, sourceDay, anchorDay);
-  return { rule, anchorDay, earliestDay: startDay, followsStart: false };
+  const { rule, startDay, targetDay } = planRuleMove(event, originalStart, getDay(start));
+  return { rule, anchorDay: targetDay, earliestDay: startDay, followsStart: false };
 }
 
 /** @returns {import('./ruleForm').RuleContext} */

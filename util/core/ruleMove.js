@@ -4,6 +4,7 @@
  * @typedef {object} RuleMove
  * @property {import('./records').Rule} rule
  * @property {number} startDay
+ * @property {number} targetDay The new scheduled day of the moved occurrence.
  * @property {(day: number) => ?number} mapDay Old scheduled day to new; null if that date does not exist.
  */
 import {
@@ -17,6 +18,7 @@ import {
   toIsoDate,
 } from './days';
 import { compileEvent } from './expansion';
+import { getOccurrenceFields } from './overrides';
 import { createSchedule, findAlignedStartDay, listScheduleDays } from './schedule';
 
 function shiftWeekdays({ interval, byWeekday, weekStart }, dayShift) {
@@ -61,12 +63,17 @@ function moveMonthRule(rule, schedule, sourceDay, targetDay) {
   return { rule: movedRule, startDay, mapDay };
 }
 
-/** @returns {RuleMove} */
-export function moveRule(event, sourceDay, targetDay) {
-  const { rule } = event;
-  const { schedule } = compileEvent(event);
+function moveRule(rule, schedule, sourceDay, targetDay) {
   if (sourceDay === targetDay) return { rule, startDay: schedule.firstDay, mapDay: (day) => day };
   return rule.freq === 'daily' || rule.freq === 'weekly'
     ? moveDayRule(rule, schedule, sourceDay, targetDay)
     : moveMonthRule(rule, schedule, sourceDay, targetDay);
+}
+
+/** @returns {RuleMove} The move that makes the occurrence at `originalStart` start on `newStartDay`. */
+export function planRuleMove(event, originalStart, newStartDay) {
+  const sourceDay = parseDay(originalStart);
+  const dayShift = newStartDay - parseDay(getOccurrenceFields(event, originalStart).start);
+  const targetDay = sourceDay + dayShift;
+  return { ...moveRule(event.rule, compileEvent(event).schedule, sourceDay, targetDay), targetDay };
 }

@@ -16,7 +16,7 @@ import {
   getOccurrenceFields,
   pickContentFields,
 } from './overrides';
-import { moveRule } from './ruleMove';
+import { planRuleMove } from './ruleMove';
 import { findAlignedStartDay, isScheduleDay } from './schedule';
 
 function countModified(exceptions) {
@@ -85,8 +85,7 @@ function assignExceptions(series, entries) {
  *   occurrences that the resulting series has no day for.
  */
 export function editWholeSeries(event, originalStart, changes) {
-  const sourceDay = parseDay(originalStart);
-  const sourceException = findException(event, sourceDay);
+  const sourceException = findException(event, parseDay(originalStart));
   const otherExceptions = event.exceptions.filter((exception) => exception !== sourceException);
   const before = getOccurrenceFields(event, originalStart);
   const after = applyFieldChanges(before, changes);
@@ -99,8 +98,8 @@ export function editWholeSeries(event, originalStart, changes) {
     };
   }
 
-  const targetDay = sourceDay + parseDay(after.start) - parseDay(before.start);
-  const move = moveRule(event, sourceDay, targetDay);
+  const move = planRuleMove(event, originalStart, parseDay(after.start));
+  const { targetDay } = move;
   const rule = changes.rule ?? move.rule;
   const startDay = findAlignedStartDay(rule, targetDay, move.startDay);
   const series = {
